@@ -1,0 +1,21 @@
+import type { EngineCommands } from '@/modules/flute-engine/src/types';
+
+/**
+ * What the platform did to the audio output.
+ * - `idle`: an interruption, such as a call, stopped it.
+ * - `interruptionEnded`: it may be started again.
+ * - `routeChanged`: it stopped because the device or its sample rate changed.
+ */
+export type AudioEngineState = 'idle' | 'interruptionEnded' | 'routeChanged';
+
+export interface AudioEngine extends EngineCommands {
+  /**
+   * Opens the output at the hardware's current sample rate, replacing one that is open. Rejects
+   * when the audio session cannot be activated. Calls to `start` and `stop` run in call order.
+   */
+  start: () => Promise<void>;
+  /** Closes the output. The voice becomes Idle with no note held. */
+  stop: () => Promise<void>;
+  /** Returns a function that removes `listener`. */
+  onState: (listener: (state: AudioEngineState) => void) => () => void;
+}

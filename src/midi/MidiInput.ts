@@ -1,0 +1,61 @@
+import type { MonitorEntry } from '@/modules/flute-engine/src/types';
+
+export interface MidiDevice {
+  /** The same after a replug and after a relaunch. */
+  id: string;
+  name: string;
+  transport: 'USB' | 'Bluetooth' | 'Network';
+  connected: boolean;
+}
+
+export interface MidiMessage extends MonitorEntry {
+  /** When the message's batch was read from the core, in milliseconds since the epoch. */
+  timestamp: number;
+}
+
+export type PermissionState = 'undetermined' | 'granted' | 'denied';
+
+export interface BluetoothPeripheral {
+  id: string;
+  name: string;
+}
+
+/** `locationOff` applies to Android 11 and earlier, which scan only with location services on. */
+export type ScanStartResult = 'started' | 'bluetoothOff' | 'locationOff' | 'unsupported';
+
+export interface BluetoothScanner {
+  /** `listener` may receive the same peripheral many times. */
+  startScan: (listener: (peripheral: BluetoothPeripheral) => void) => Promise<ScanStartResult>;
+  stopScan: () => Promise<void>;
+  /** Resolves once the peripheral is a MIDI device, and rejects when it cannot be connected. */
+  connectPeripheral: (peripheralId: string) => Promise<void>;
+}
+
+/** Each `on…` method returns a function that removes its listener. */
+export interface MidiInput {
+  /** Lists the devices that are connected now. */
+  listDevices: () => Promise<MidiDevice[]>;
+  /** `listener` receives the connected devices after each hot-plug. */
+  onDevices: (listener: (devices: MidiDevice[]) => void) => () => void;
+  /**
+   * Opens or closes the ports of a connected device; repeating a call changes nothing. An open port
+   * sends its bytes straight to the core. Unplugging closes the ports, so a replugged device needs
+   * another call. Rejects when a port cannot be opened.
+   */
+  setDeviceEnabled: (deviceId: string, enabled: boolean) => Promise<void>;
+  /**
+   * `listener` receives copies of what the core parsed, oldest first, in at most 15 batches a
+   * second. The first batch includes messages that arrived while there was no listener.
+   */
+  onMessage: (listener: (messages: MidiMessage[]) => void) => () => void;
+  /** Reads the Bluetooth permission without a prompt. */
+  getPermissionState: () => Promise<PermissionState>;
+  /** Prompts for the Bluetooth permission, unless the player has answered for good. */
+  requestPermission: () => Promise<PermissionState>;
+  /** iOS only: presents the system pairing panel. */
+  openBluetoothPanel?: () => Promise<void>;
+  /** iOS only: opens or closes the network session. */
+  setNetworkEnabled?: (enabled: boolean) => Promise<void>;
+  /** Android only, which has no system pairing panel. */
+  bluetoothScanner?: BluetoothScanner;
+}
