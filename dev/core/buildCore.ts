@@ -67,11 +67,12 @@ export async function buildCore(): Promise<void> {
     .map((sourcePath) => `#include "${sourcePath}"`)
     .join('\n');
   const { runClang } = await import('@yowasp/clang');
-  const outputs = await runClang(
-    ['clang++', ...COMPILER_FLAGS, 'unit.cpp', '-o', 'core.wasm'],
-    { ...tree, 'unit.cpp': unitSource },
-    { fetchProgress: () => {} },
-  );
+  // A call without arguments only loads the compiler, here without its progress output.
+  await runClang(undefined, undefined, { fetchProgress: () => {} });
+  const outputs = await runClang(['clang++', ...COMPILER_FLAGS, 'unit.cpp', '-o', 'core.wasm'], {
+    ...tree,
+    'unit.cpp': unitSource,
+  });
 
   // The rename keeps a concurrent command from loading a partly written module.
   const temporaryPath = `${CORE_WASM_PATH}.${process.pid}`;
