@@ -1,12 +1,4 @@
-import type { EngineCommands } from '@/modules/flute-engine/src/types';
-
-/**
- * What the platform did to the audio output.
- * - `idle`: an interruption, such as a call, stopped it.
- * - `interruptionEnded`: it may be started again.
- * - `routeChanged`: it stopped because the device or its sample rate changed.
- */
-export type AudioEngineState = 'idle' | 'interruptionEnded' | 'routeChanged';
+import type { AudioEngineState, EngineCommands } from '@/modules/flute-engine/src/types';
 
 export interface AudioEngine extends EngineCommands {
   /**

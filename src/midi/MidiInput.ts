@@ -1,10 +1,16 @@
-import type { MonitorEntry } from '@/modules/flute-engine/src/types';
+import type {
+  BluetoothPeripheral,
+  MidiTransport,
+  MonitorEntry,
+  PermissionState,
+  ScanStartResult,
+} from '@/modules/flute-engine/src/types';
 
 export interface MidiDevice {
   /** The same after a replug and after a relaunch. */
   id: string;
   name: string;
-  transport: 'USB' | 'Bluetooth' | 'Network';
+  transport: MidiTransport;
   connected: boolean;
 }
 
@@ -12,16 +18,6 @@ export interface MidiMessage extends MonitorEntry {
   /** When the message's batch was read from the core, in milliseconds since the epoch. */
   timestamp: number;
 }
-
-export type PermissionState = 'undetermined' | 'granted' | 'denied';
-
-export interface BluetoothPeripheral {
-  id: string;
-  name: string;
-}
-
-/** `locationOff` applies to Android 11 and earlier, which scan only with location services on. */
-export type ScanStartResult = 'started' | 'bluetoothOff' | 'locationOff' | 'unsupported';
 
 export interface BluetoothScanner {
   /** `listener` may receive the same peripheral many times. */
@@ -50,7 +46,7 @@ export interface MidiInput {
   onMessage: (listener: (messages: MidiMessage[]) => void) => () => void;
   /** Reads the Bluetooth permission without a prompt. */
   getPermissionState: () => Promise<PermissionState>;
-  /** Prompts for the Bluetooth permission, unless the player has answered for good. */
+  /** Prompts for the Bluetooth permission on Android. On iOS the pairing panel does that. */
   requestPermission: () => Promise<PermissionState>;
   /** iOS only: presents the system pairing panel. */
   openBluetoothPanel?: () => Promise<void>;
