@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { BREATH_SOURCES } from '@/src/settings/breathSources';
 import { PARAMETERS } from '@/src/settings/parameters';
 import { REVERB_CHOICES } from '@/src/settings/reverbSpaces';
 import type { Settings } from '@/src/settings/schema';
@@ -17,7 +18,7 @@ export const settingsArbitrary = fc.record<Settings>({
   vibratoOn: fc.boolean(),
   touchBreath: fc.boolean(),
   reverbSpace: fc.constantFrom(...REVERB_CHOICES),
-  breathSource: fc.constantFrom('CC2', 'ModWheel', 'Custom'),
+  breathSource: fc.constantFrom(...BREATH_SOURCES),
   velocityFallback: fc.boolean(),
   enabledDeviceIds: fc.array(fc.string({ unit: 'grapheme' }), { maxLength: 2 }),
   knownDeviceIds: fc.array(fc.string(), { maxLength: 2 }),

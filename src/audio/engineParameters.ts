@@ -1,15 +1,8 @@
 import type { EngineCommands, ParameterName } from '@/modules/flute-engine/src/types';
+import { getBreathController } from '@/src/settings/breathSources';
 import { SLIDER_PARAMETER_NAMES } from '@/src/settings/parameters';
 import { REVERB_SPACES } from '@/src/settings/reverbSpaces';
 import type { Settings } from '@/src/settings/schema';
-
-const MOD_WHEEL_CONTROLLER = 1;
-const BREATH_CONTROLLER = 2;
-
-export function getBreathController({ breathSource, customCC }: Settings): number {
-  const controllers = { CC2: BREATH_CONTROLLER, ModWheel: MOD_WHEEL_CONTROLLER, Custom: customCC };
-  return controllers[breathSource];
-}
 
 function getEngineParameters(settings: Settings): Map<ParameterName, number> {
   const parameters = new Map<ParameterName, number>([

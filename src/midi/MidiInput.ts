@@ -14,6 +14,17 @@ export interface MidiDevice {
   connected: boolean;
 }
 
+/** The values of `MidiMessage.status` for channel messages. */
+export const MidiStatus = {
+  NoteOff: 0x80,
+  NoteOn: 0x90,
+  KeyPressure: 0xa0,
+  ControlChange: 0xb0,
+  ProgramChange: 0xc0,
+  ChannelPressure: 0xd0,
+  PitchBend: 0xe0,
+} as const;
+
 export interface MidiMessage extends MonitorEntry {
   /** When the message's batch was read from the core, in milliseconds since the epoch. */
   timestamp: number;
@@ -48,6 +59,8 @@ export interface MidiInput {
   getPermissionState: () => Promise<PermissionState>;
   /** Prompts for the Bluetooth permission on Android. On iOS the pairing panel does that. */
   requestPermission: () => Promise<PermissionState>;
+  /** Opens the page of the system's settings where the permission can be granted. */
+  openSystemSettings: () => Promise<void>;
   /** iOS only: presents the system pairing panel. */
   openBluetoothPanel?: () => Promise<void>;
   /** iOS only: opens or closes the network session. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { BREATH_SOURCES } from './breathSources';
 import { PARAMETERS } from './parameters';
 import { REVERB_CHOICES } from './reverbSpaces';
 
@@ -46,7 +47,7 @@ const recordSchema = defineGroup({
   }),
   midi: defineGroup({
     channel: defineNumber('channel'),
-    breathSource: z.enum(['CC2', 'ModWheel', 'Custom']).catch('CC2'),
+    breathSource: z.enum(BREATH_SOURCES).catch('CC2'),
     customCC: defineNumber('customCC'),
     bendRangeSemis: defineNumber('bendRangeSemis'),
     velocityFallback: z.boolean().catch(true),

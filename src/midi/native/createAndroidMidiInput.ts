@@ -1,4 +1,4 @@
-import { type Permission, PermissionsAndroid, Platform } from 'react-native';
+import { Linking, type Permission, PermissionsAndroid, Platform } from 'react-native';
 
 import type { AndroidMidiModule } from '@/modules/flute-engine/src/nativeModules';
 import type { EngineBindings, PermissionState } from '@/modules/flute-engine/src/types';
@@ -56,6 +56,7 @@ export function createAndroidMidiInput(
       hasRequestedPermission = true;
       return getPermissionState();
     },
+    openSystemSettings: () => Linking.openSettings(),
     bluetoothScanner: createScanner(midiModule),
   };
 }

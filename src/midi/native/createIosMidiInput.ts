@@ -1,3 +1,5 @@
+import { Linking } from 'react-native';
+
 import type { IosMidiModule } from '@/modules/flute-engine/src/nativeModules';
 import type { EngineBindings } from '@/modules/flute-engine/src/types';
 
@@ -9,6 +11,7 @@ export function createIosMidiInput(midiModule: IosMidiModule, bindings: EngineBi
     ...createSourceInput(midiModule, bindings),
     getPermissionState: () => midiModule.getPermissionState(),
     requestPermission: () => midiModule.getPermissionState(),
+    openSystemSettings: () => Linking.openSettings(),
     openBluetoothPanel: () => midiModule.openBluetoothPanel(),
     setNetworkEnabled: (enabled) => midiModule.setNetworkEnabled(enabled),
   };

@@ -1,0 +1,3 @@
+export { colors } from './colors';
+export * from './layout';
+export { typography } from './typography';
