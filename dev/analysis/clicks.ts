@@ -1,5 +1,4 @@
-import { DEFAULT_SAMPLE_RATE_HZ } from '../core/createCore';
-import type { Core } from '../core/loadCore';
+import { DEFAULT_SAMPLE_RATE_HZ, type Core } from '../core/loadCore';
 import { applyHighpass } from './filter';
 import { joinSamples, measurePeakDb, measureRmsDb, splitIntoWindows } from './level';
 import { convertMsToFrames, type NoteOptions, renderMs, startNote } from './notes';

@@ -1,7 +1,7 @@
 import type { Settings } from '@/src/settings/schema';
 
-import { createRunningCore, DEFAULT_SAMPLE_RATE_HZ } from '../core/createCore';
-import type { Core } from '../core/loadCore';
+import { createRunningCore } from '../core/createCore';
+import { DEFAULT_SAMPLE_RATE_HZ, type Core } from '../core/loadCore';
 
 export interface NoteOptions {
   breath?: number;

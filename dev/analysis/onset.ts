@@ -1,4 +1,4 @@
-import { DEFAULT_SAMPLE_RATE_HZ } from '../core/createCore';
+import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 import { measurePeak } from './level';
 import { renderMs, startNote } from './notes';
 

@@ -1,7 +1,6 @@
 import type { ReverbChoice } from '@/src/settings/reverbSpaces';
 
-import { DEFAULT_SAMPLE_RATE_HZ } from '../core/createCore';
-import type { StereoSamples } from '../core/loadCore';
+import { DEFAULT_SAMPLE_RATE_HZ, type StereoSamples } from '../core/loadCore';
 import { applyBandpass } from './filter';
 import { joinSamples, measureRmsDb } from './level';
 import { convertMsToFrames, PLAYABLE_NOTES, renderMs, startNote } from './notes';

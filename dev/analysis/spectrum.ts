@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
 
-import { DEFAULT_SAMPLE_RATE_HZ } from '../core/createCore';
+import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 import { convertPowerToDb } from './level';
 
 export interface Spectrum {

@@ -7,7 +7,7 @@ import { WaveFile } from 'wavefile';
 import { DEFAULT_SETTINGS, parseSettingsRecord, type Settings } from '@/src/settings/schema';
 
 import { buildCore } from '../core/buildCore';
-import { DEFAULT_SAMPLE_RATE_HZ } from '../core/createCore';
+import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 import { readMidiFile } from '../render/readMidiFile';
 import { renderPerformance } from '../render/renderPerformance';
 

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const CORE_DIRECTORY = path.join(ROOT_DIRECTORY, 'modules/flute-engine/core');
 
 export const CORE_WASM_PATH = path.join(ROOT_DIRECTORY, 'build/chiff-core.wasm');
@@ -66,10 +66,10 @@ export async function buildCore(): Promise<void> {
   const unitSource = listSourcePaths(tree)
     .map((sourcePath) => `#include "${sourcePath}"`)
     .join('\n');
-  const { runClang } = await import('@yowasp/clang');
+  const { commands, runLLVM } = await import('@yowasp/clang');
   // A call without arguments only loads the compiler, here without its progress output.
-  await runClang(undefined, undefined, { fetchProgress: () => {} });
-  const outputs = await runClang(['clang++', ...COMPILER_FLAGS, 'unit.cpp', '-o', 'core.wasm'], {
+  await runLLVM(undefined, undefined, { fetchProgress: () => {} });
+  const outputs = await commands['clang++']([...COMPILER_FLAGS, 'unit.cpp', '-o', 'core.wasm'], {
     ...tree,
     'unit.cpp': unitSource,
   });

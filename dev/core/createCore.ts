@@ -4,9 +4,7 @@ import { applySettings } from '@/src/audio/engineParameters';
 import { DEFAULT_SETTINGS, type Settings } from '@/src/settings/schema';
 
 import { CORE_WASM_PATH } from './buildCore';
-import { type Core, loadCore } from './loadCore';
-
-export const DEFAULT_SAMPLE_RATE_HZ = 48_000;
+import { type Core, DEFAULT_SAMPLE_RATE_HZ, loadCore } from './loadCore';
 
 let compiledModule: WebAssembly.Module | undefined;
 

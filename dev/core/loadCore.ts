@@ -5,6 +5,8 @@ import {
   VoiceState,
 } from '@/modules/flute-engine/src/types';
 
+export const DEFAULT_SAMPLE_RATE_HZ = 48_000;
+
 export interface StereoSamples {
   left: Float32Array;
   right: Float32Array;
@@ -20,6 +22,9 @@ export interface Core extends EngineBindings {
   receiveMidiBytes: (portId: number, bytes: ArrayLike<number>) => void;
   receiveMidiWord: (portId: number, word: number) => void;
 }
+
+/** The core as the stand-ins use it. A test or an AudioWorklet renders it. */
+export type HostedCore = Omit<Core, 'render' | 'receiveMidiWord'>;
 
 type CoreExports = Record<string, (...args: number[]) => number> & { memory: WebAssembly.Memory };
 

@@ -1,0 +1,8 @@
+// dev/ is a second Expo project, because the Expo CLI takes its entry point only from package.json.
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
