@@ -1,7 +1,7 @@
-import { DEFAULT_SAMPLE_RATE_HZ, type Core } from '../core/loadCore';
 import { applyHighpass } from './filter';
 import { joinSamples, measurePeakDb, measureRmsDb, splitIntoWindows } from './level';
 import { convertMsToFrames, type NoteOptions, renderMs, startNote } from './notes';
+import { DEFAULT_SAMPLE_RATE_HZ, type Core } from '../core/loadCore';
 
 const CLICK_BAND_HZ = 10_000;
 const WINDOW_MS = 200;

@@ -1,6 +1,6 @@
-import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 import { measurePeak } from './level';
 import { renderMs, startNote } from './notes';
+import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 
 const MINUS_40_DBFS = 0.01;
 

@@ -1,9 +1,9 @@
 import type { ReverbChoice } from '@/src/settings/reverbSpaces';
 
-import { DEFAULT_SAMPLE_RATE_HZ, type StereoSamples } from '../core/loadCore';
 import { applyBandpass } from './filter';
 import { joinSamples, measureRmsDb } from './level';
 import { convertMsToFrames, PLAYABLE_NOTES, renderMs, startNote } from './notes';
+import { DEFAULT_SAMPLE_RATE_HZ, type StereoSamples } from '../core/loadCore';
 
 /** The wet signal that follows a note of 5 ms, which is short enough to excite many modes. */
 export function renderTail(

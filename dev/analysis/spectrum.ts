@@ -1,7 +1,7 @@
 import FFT from 'fft.js';
 
-import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 import { convertPowerToDb } from './level';
+import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 
 export interface Spectrum {
   powers: number[];

@@ -1,6 +1,6 @@
 // The AudioWorklet that runs the core in a browser.
-import { type Core, loadCore } from '../core/loadCore';
 import { type CoreCall, type CoreReport, PROCESSOR_NAME } from './processorProtocol';
+import { type Core, loadCore } from '../core/loadCore';
 
 declare class AudioWorkletProcessor {
   readonly port: MessagePort;

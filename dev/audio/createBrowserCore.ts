@@ -1,7 +1,7 @@
 import type { MonitorEntry } from '@/modules/flute-engine/src/types';
 
-import { DEFAULT_SAMPLE_RATE_HZ, type HostedCore, loadCore } from '../core/loadCore';
 import { type CoreCall, type CoreReport, PROCESSOR_NAME } from './processorProtocol';
+import { DEFAULT_SAMPLE_RATE_HZ, type HostedCore, loadCore } from '../core/loadCore';
 
 const MONITOR_CAPACITY = 1024;
 

@@ -1,10 +1,9 @@
 // Plays a MIDI file through the core and writes the sound as a WAV file.
+import { DEFAULT_SETTINGS, parseSettingsRecord, type Settings } from '@/src/settings/schema';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { WaveFile } from 'wavefile';
-
-import { DEFAULT_SETTINGS, parseSettingsRecord, type Settings } from '@/src/settings/schema';
 
 import { buildCore } from '../core/buildCore';
 import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';

@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-
 import { applySettings } from '@/src/audio/engineParameters';
 import { DEFAULT_SETTINGS, type Settings } from '@/src/settings/schema';
+import { readFileSync } from 'node:fs';
 
 import { CORE_WASM_PATH } from './buildCore';
 import { type Core, DEFAULT_SAMPLE_RATE_HZ, loadCore } from './loadCore';

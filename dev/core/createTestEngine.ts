@@ -1,12 +1,12 @@
 import type { EngineSnapshot } from '@/modules/flute-engine/src/types';
 import type { Settings } from '@/src/settings/schema';
 
+import { createRunningCore } from './createCore';
+import type { Core } from './loadCore';
 import { measureRmsDb } from '../analysis/level';
 import { renderMs } from '../analysis/notes';
 import { measureFrequencyHz } from '../analysis/spectrum';
 import { parseHexBytes } from '../midi/parseHexBytes';
-import { createRunningCore } from './createCore';
-import type { Core } from './loadCore';
 
 export interface AudioProbe {
   /** Renders `durationMs` of audio and returns the state after it. */

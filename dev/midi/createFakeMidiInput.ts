@@ -2,8 +2,8 @@ import type { PermissionState } from '@/modules/flute-engine/src/types';
 import type { MidiInput } from '@/src/midi/MidiInput';
 import { createSourceInput } from '@/src/midi/native/createSourceInput';
 
-import type { HostedCore } from '../core/loadCore';
 import type { FakeDevice, FakeMidiModule } from './createFakeMidiModule';
+import type { HostedCore } from '../core/loadCore';
 
 export interface FakeMidiInput extends MidiInput {
   permissionState: PermissionState;

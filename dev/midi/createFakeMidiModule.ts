@@ -2,8 +2,8 @@ import type { MidiModule, MidiSource } from '@/modules/flute-engine/src/nativeMo
 import type { MidiTransport } from '@/modules/flute-engine/src/types';
 import type { MidiMessage } from '@/src/midi/MidiInput';
 
-import type { HostedCore } from '../core/loadCore';
 import { parseHexBytes } from './parseHexBytes';
+import type { HostedCore } from '../core/loadCore';
 
 /** `timestamp` is in milliseconds from the start of the script. */
 export type ScriptedMessage = Omit<MidiMessage, 'kind'>;

@@ -1,8 +1,8 @@
 import type { Settings } from '@/src/settings/schema';
 
+import type { MidiPerformance } from './readMidiFile';
 import { createRunningCore } from '../core/createCore';
 import type { StereoSamples } from '../core/loadCore';
-import type { MidiPerformance } from './readMidiFile';
 
 const TAIL_SEC = 3;
 

@@ -1,7 +1,7 @@
 import type { StandIns } from '../createStandIns';
+import { createWindPhrase, WIND_PHRASE_PERIOD_MS } from './windPhrase';
 import { installFakeScanner } from '../midi/installFakeScanner';
 import { createMemoryStorage } from '../storage/createMemoryStorage';
-import { createWindPhrase, WIND_PHRASE_PERIOD_MS } from './windPhrase';
 
 /** Long enough for the app to have started audio and opened the devices. */
 const START_DELAY_MS = 500;

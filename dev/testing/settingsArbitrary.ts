@@ -1,9 +1,8 @@
-import fc from 'fast-check';
-
 import { BREATH_SOURCES } from '@/src/settings/breathSources';
 import { PARAMETERS } from '@/src/settings/parameters';
 import { REVERB_CHOICES } from '@/src/settings/reverbSpaces';
 import type { Settings } from '@/src/settings/schema';
+import * as fc from 'fast-check';
 
 const numberArbitraries = Object.fromEntries(
   Object.entries(PARAMETERS).map(([name, { min, max, step }]) => {

@@ -1,5 +1,5 @@
-import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
 import { loadAsync } from 'expo-font';
 
 import { MONO_FONT_FAMILY } from './typography';

@@ -43,7 +43,9 @@ export function LiveText({
   const [initialText] = useState(() => text.get());
   const animatedProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
     'worklet';
-    return { text: text.get() };
+    // On a phone, Reanimated hands settled props back to React. TextInput would then show its
+    // defaultValue, so that follows too.
+    return { text: text.get(), defaultValue: text.get() };
   });
   const width = Math.ceil(characterCount * CHARACTER_WIDTH * fontScale) + CARET_WIDTH;
 

@@ -27,7 +27,7 @@ export function Hint({ snapshot, isVisible, icon, iconColor, text, style }: Hint
     return { display: isVisible(snapshot.get()) ? 'flex' : 'none' };
   });
   return (
-    <Animated.View style={[styles.hint, style, visibilityStyle]}>
+    <Animated.View style={[styles.hint, style, visibilityStyle]} testID="hint">
       <View style={styles.content}>
         <Icon color={iconColor} name={icon} />
         <AppText

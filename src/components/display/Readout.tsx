@@ -6,9 +6,9 @@ import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
 import { useBreathController } from '@/src/context/useSetting';
 import { colors } from '@/src/theme';
 
+import { formatReadout, type ReadoutTexts } from './formatReadout';
 import { AppText } from '../controls/AppText';
 import { LiveText } from '../controls/LiveText';
-import { formatReadout, type ReadoutTexts } from './formatReadout';
 
 interface CellProps {
   label: string;

@@ -6,12 +6,12 @@ import Animated, { clamp, useAnimatedStyle, useDerivedValue } from 'react-native
 import { useSetting } from '@/src/context/useSetting';
 import { colors, spacing } from '@/src/theme';
 
+import { useBendGesture } from './useBendGesture';
 import { getAdjustmentProps } from '../controls/accessibilityActions';
 import { AppText } from '../controls/AppText';
 import { LiveText } from '../controls/LiveText';
 import { stripStyles } from '../controls/stripStyles';
 import { useLayoutSize } from '../controls/useLayoutSize';
-import { useBendGesture } from './useBendGesture';
 
 const THUMB_WIDTH = 26;
 const TICK_SPACING = 11;

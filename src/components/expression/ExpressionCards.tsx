@@ -5,13 +5,13 @@ import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
 import { useSetting } from '@/src/context/useSetting';
 import { REVERB_CHOICES } from '@/src/settings/reverbSpaces';
 
+import { useVibratoToggle } from './useVibratoToggle';
 import { Card } from '../controls/Card';
 import { Columns } from '../controls/Columns';
 import { OptionPicker } from '../controls/OptionPicker';
 import { Slider } from '../controls/Slider';
 import { SwitchRow } from '../controls/SwitchRow';
 import { BreathMeter } from '../display/BreathMeter';
-import { useVibratoToggle } from './useVibratoToggle';
 
 /** With `snapshot`, as on a tablet, the card also holds blow intensity and the breath meter. */
 export function BreathCard({ snapshot }: Partial<SnapshotProps>): ReactNode {

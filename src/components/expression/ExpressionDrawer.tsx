@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
 import { useSetting } from '@/src/context/useSetting';
 
-import { Button } from '../controls/Button';
-import { Sheet } from '../controls/Sheet';
 import { BreathCard, ReverbCard, VibratoCard } from './ExpressionCards';
 import { TestNoteButton } from './TestNoteButton';
+import { Button } from '../controls/Button';
+import { Sheet } from '../controls/Sheet';
 
 interface ExpressionDrawerProps extends SnapshotProps {
   /** What the button shows: everything, which includes the reverb space, or one part. */

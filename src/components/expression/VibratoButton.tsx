@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../controls/Button';
 import { useVibratoToggle } from './useVibratoToggle';
+import { Button } from '../controls/Button';
 
 interface VibratoButtonProps {
   isIconOnly?: boolean;

@@ -7,10 +7,10 @@ import { getNoteName, getSpokenNoteName } from '@/src/audio/noteNames';
 import { useServices } from '@/src/context/ServicesContext';
 import { colors, spacing } from '@/src/theme';
 
-import { getActivationProps } from '../controls/accessibilityActions';
-import { AppText } from '../controls/AppText';
 import { FULL_LEVEL_HEIGHT_RATIO, type Key } from './keyGeometry';
 import type { KeyLighting } from './keyLighting';
+import { getActivationProps } from '../controls/accessibilityActions';
+import { AppText } from '../controls/AppText';
 
 const WHITE_KEY_GAP = 2;
 const HELD_KEY_OPACITY = 0.75;

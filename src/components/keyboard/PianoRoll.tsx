@@ -6,12 +6,12 @@ import { useDerivedValue } from 'react-native-reanimated';
 import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
 import { useSetting } from '@/src/context/useSetting';
 
-import { useLayoutSize } from '../controls/useLayoutSize';
 import { FingerRing } from './FingerRing';
 import { layOutKeys } from './keyGeometry';
 import { computeKeyLighting } from './keyLighting';
 import { PianoKey } from './PianoKey';
 import { useKeyGesture } from './useKeyGesture';
+import { useLayoutSize } from '../controls/useLayoutSize';
 
 export function PianoRoll({ snapshot }: SnapshotProps): ReactNode {
   const [size, handleLayout] = useLayoutSize();

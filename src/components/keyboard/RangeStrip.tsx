@@ -9,9 +9,6 @@ import { useSetting } from '@/src/context/useSetting';
 import { PARAMETERS } from '@/src/settings/parameters';
 import { colors } from '@/src/theme';
 
-import { getAdjustmentProps } from '../controls/accessibilityActions';
-import { stripStyles } from '../controls/stripStyles';
-import { useLayoutSize } from '../controls/useLayoutSize';
 import { layOutRow, VISIBLE_WHITE_KEY_COUNT } from './keyGeometry';
 import {
   FIRST_STRIP_NOTE,
@@ -20,6 +17,9 @@ import {
   START_NOTES,
   VISIBLE_SEMITONE_COUNT,
 } from './keyRange';
+import { getAdjustmentProps } from '../controls/accessibilityActions';
+import { stripStyles } from '../controls/stripStyles';
+import { useLayoutSize } from '../controls/useLayoutSize';
 
 const KEY_HEIGHT = 24;
 const WINDOW_OUTSET = 4;

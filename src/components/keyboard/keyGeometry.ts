@@ -1,4 +1,3 @@
-import type { Size } from '../controls/useLayoutSize';
 import {
   getStartIndex,
   isBlackKey,
@@ -7,6 +6,7 @@ import {
   START_NOTES,
   VISIBLE_SEMITONE_COUNT,
 } from './keyRange';
+import type { Size } from '../controls/useLayoutSize';
 
 /** Two octaves have this many white keys, counting both ends. */
 export const VISIBLE_WHITE_KEY_COUNT = 15;

@@ -4,12 +4,12 @@ import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
 import { useSetting } from '@/src/context/useSetting';
 import { BREATH_SOURCES, getBreathSourceName } from '@/src/settings/breathSources';
 
+import { CustomControllerRow } from './CustomControllerRow';
 import { Card } from '../controls/Card';
 import { OptionPicker } from '../controls/OptionPicker';
 import { Section } from '../controls/Section';
 import { SwitchRow } from '../controls/SwitchRow';
 import { BreathMeter } from '../display/BreathMeter';
-import { CustomControllerRow } from './CustomControllerRow';
 
 export function BreathSourceSection({ snapshot }: SnapshotProps): ReactNode {
   const [breathSource, setBreathSource] = useSetting('breathSource');

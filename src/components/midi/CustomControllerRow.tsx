@@ -8,8 +8,8 @@ import { parseControllerNumber } from '@/src/midi/controllerNumbers';
 import { colors, radii, spacing, TOUCH_TARGET_SIZE, typography } from '@/src/theme';
 
 import { AppText } from '../controls/AppText';
-import { MaxFontScaleContext } from '../controls/fontScale';
 import { Button } from '../controls/Button';
+import { MaxFontScaleContext } from '../controls/fontScale';
 import { playSuccessHaptic } from '../controls/haptics';
 import { Row } from '../controls/Row';
 

@@ -5,6 +5,9 @@ import { useServices } from '@/src/context/ServicesContext';
 import { useSetting } from '@/src/context/useSetting';
 import { colors } from '@/src/theme';
 
+import { BluetoothScanList } from './BluetoothScanList';
+import { DeviceRow } from './DeviceRow';
+import { PermissionNotice } from './PermissionNotice';
 import { Card } from '../controls/Card';
 import { EmptyState } from '../controls/EmptyState';
 import { Icon } from '../controls/Icon';
@@ -12,9 +15,6 @@ import { LinkRow } from '../controls/LinkRow';
 import { Section } from '../controls/Section';
 import { Sheet } from '../controls/Sheet';
 import { SwitchRow } from '../controls/SwitchRow';
-import { BluetoothScanList } from './BluetoothScanList';
-import { DeviceRow } from './DeviceRow';
-import { PermissionNotice } from './PermissionNotice';
 
 export function DevicesSection(): ReactNode {
   const { deviceList, midiInput } = useServices();

@@ -6,13 +6,13 @@ import { useSetting } from '@/src/context/useSetting';
 import { PARAMETERS } from '@/src/settings/parameters';
 import { colors } from '@/src/theme';
 
+import { ChannelRow } from './ChannelRow';
 import { AppText } from '../controls/AppText';
 import { Button } from '../controls/Button';
 import { Card } from '../controls/Card';
 import { Row } from '../controls/Row';
 import { Section } from '../controls/Section';
 import { Stepper } from '../controls/Stepper';
-import { ChannelRow } from './ChannelRow';
 
 export function InputSection(): ReactNode {
   const { noteOff } = useServices().audioEngine;

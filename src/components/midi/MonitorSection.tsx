@@ -7,12 +7,12 @@ import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
 import { useBreathController } from '@/src/context/useSetting';
 import { colors, spacing } from '@/src/theme';
 
+import { MonitorHeading, MonitorRow } from './MonitorRow';
 import { Button } from '../controls/Button';
 import { Card } from '../controls/Card';
 import { EmptyState } from '../controls/EmptyState';
 import { Section } from '../controls/Section';
 import { BreathMeter } from '../display/BreathMeter';
-import { MonitorHeading, MonitorRow } from './MonitorRow';
 
 function MessageList(): ReactNode {
   const { messages, isPaused } = useStore(useServices().monitor.store);

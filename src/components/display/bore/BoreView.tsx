@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
 
-import { useLayoutSize } from '../../controls/useLayoutSize';
 import { AirJet } from './AirJet';
 import { TUBE_TOP } from './boreGeometry';
 import { StandingWave } from './StandingWave';
 import { Tube } from './Tube';
+import { useLayoutSize } from '../../controls/useLayoutSize';
 
 interface BoreViewProps extends SnapshotProps {
   height: number;

@@ -4,7 +4,6 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { colors, spacing } from '@/src/theme';
 
-import type { Size } from '../../controls/useLayoutSize';
 import {
   type BoreLayerProps,
   computeStandingWave,
@@ -12,6 +11,7 @@ import {
   getEmbouchureX,
   TUBE_TOP,
 } from './boreGeometry';
+import type { Size } from '../../controls/useLayoutSize';
 
 const CURVE_COUNT = 16;
 
