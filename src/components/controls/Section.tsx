@@ -21,7 +21,7 @@ export function Section({ title, actions, isStretched, children }: SectionProps)
         <AppText accessibilityRole="header" style={styles.title} variant="label">
           {title}
         </AppText>
-        {actions}
+        <View style={styles.actions}>{actions}</View>
       </View>
       <View style={styles.content}>{children}</View>
     </View>
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
     marginBottom: -spacing.xs,
   },
+  actions: { flexDirection: 'row' },
   title: { flexGrow: 1, paddingLeft: spacing.xs },
   content: { flexGrow: 1, gap: spacing.sm },
 });

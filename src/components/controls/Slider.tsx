@@ -16,7 +16,7 @@ const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 4;
 const DRAGGED_THUMB_SCALE = 1.2;
 
-interface SliderProps {
+export interface SliderProps {
   name: SliderParameterName;
   label: string;
   caption?: string;
@@ -24,9 +24,17 @@ interface SliderProps {
   isBreath?: boolean;
   /** Grays the slider while its effect is switched off. It can still be set. */
   isBypassed?: boolean;
+  hasLongPressReset?: boolean;
 }
 
-export function Slider({ name, label, caption, isBreath, isBypassed }: SliderProps): ReactNode {
+export function Slider({
+  name,
+  label,
+  caption,
+  isBreath,
+  isBypassed,
+  hasLongPressReset,
+}: SliderProps): ReactNode {
   const [{ width }, handleLayout] = useLayoutSize();
   const travel = Math.max(width - THUMB_SIZE, 1);
   const { position, valueText, isDragging, gesture, trackGesture, accessibilityProps } =
@@ -35,6 +43,7 @@ export function Slider({ name, label, caption, isBreath, isBypassed }: SliderPro
       label,
       travel,
       trackStartX: THUMB_SIZE / 2,
+      hasLongPressReset,
     });
 
   const parameter: Parameter = PARAMETERS[name];

@@ -34,6 +34,8 @@ interface ParameterControlOptions {
   travel: number;
   /** Where the lowest value lies in the view that has `trackGesture`. */
   trackStartX?: number;
+  /** Off on Play, where a finger may rest on a slider before it moves. */
+  hasLongPressReset?: boolean;
 }
 
 interface ParameterControl {
@@ -41,7 +43,7 @@ interface ParameterControl {
   position: DerivedValue<number>;
   valueText: DerivedValue<string>;
   isDragging: SharedValue<boolean>;
-  /** A sideways drag changes the value from where it is, and a long press resets it. */
+  /** A sideways drag changes the value from where it is, and a long press may reset it. */
   gesture: ComposedGesture;
   /** For the track: a quick tap moves the value there. */
   trackGesture: TapGesture;
@@ -54,6 +56,7 @@ export function useParameterControl({
   label,
   travel,
   trackStartX = 0,
+  hasLongPressReset = false,
 }: ParameterControlOptions): ParameterControl {
   const { setParam } = useServices().audioEngine;
   const [storedValue, storeValue] = useSetting(name);
@@ -116,6 +119,7 @@ export function useParameterControl({
 
   const longPress = Gesture.LongPress()
     .withTestId(`long-press-${name}`)
+    .enabled(hasLongPressReset)
     .onStart(() => {
       'worklet';
       scheduleOnRN(resetValue);

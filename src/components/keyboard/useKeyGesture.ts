@@ -26,13 +26,15 @@ export function useKeyGesture(keys: Key[]): KeyGesture {
 
   const gesture = Gesture.Manual()
     .withTestId('keys')
-    .onTouchesDown(({ changedTouches }, manager) => {
+    .onTouchesDown(({ changedTouches, numberOfTouches }, manager) => {
       'worklet';
       for (const touch of changedTouches) {
         fingers.set(pressFinger(commands, fingers.get(), keys, touch));
       }
       // Until the gesture is active, an Android view can cancel it.
-      manager.activate();
+      if (numberOfTouches === changedTouches.length) {
+        manager.activate();
+      }
     })
     .onTouchesMove(({ changedTouches }) => {
       'worklet';

@@ -10,7 +10,7 @@ import { AppText } from '../controls/AppText';
 import { useFontScale } from '../controls/fontScale';
 
 /** The widths of the type, channel and data columns, at the default text size. */
-const COLUMN_WIDTHS = [100, 44, 104];
+const COLUMN_WIDTHS = [98, 38, 104];
 
 interface MonitorColumnsProps {
   texts: [type: string, channel: string, data: string];

@@ -2,20 +2,24 @@ import type { ReactNode } from 'react';
 
 import { Card } from '../controls/Card';
 import { Section } from '../controls/Section';
-import { Slider } from '../controls/Slider';
+import { Slider, type SliderProps } from '../controls/Slider';
 import { SwitchRow } from '../controls/SwitchRow';
 import { useVibratoToggle } from '../expression/useVibratoToggle';
+
+function SoundSlider(props: SliderProps): ReactNode {
+  return <Slider hasLongPressReset {...props} />;
+}
 
 export function JetSection(): ReactNode {
   return (
     <Section title="Jet">
       <Card>
-        <Slider
+        <SoundSlider
           caption="Lips to edge. Shorter sounds brighter."
           label="Jet ratio"
           name="jetRatio"
         />
-        <Slider
+        <SoundSlider
           caption="How strongly the tube steers the air jet."
           label="Jet reflection"
           name="jetReflection"
@@ -29,12 +33,12 @@ export function BoreSection(): ReactNode {
   return (
     <Section title="Bore">
       <Card>
-        <Slider
+        <SoundSlider
           caption="Echo from the far end. Below 0 is hollow."
           label="End reflection"
           name="endReflection"
         />
-        <Slider
+        <SoundSlider
           caption="Loss along the tube. Higher is darker."
           label="Loop damping"
           name="loopDamping"
@@ -48,18 +52,22 @@ export function ExcitationSection(): ReactNode {
   return (
     <Section title="Excitation">
       <Card>
-        <Slider
+        <SoundSlider
           caption="Air noise, scaled by Breathiness."
           isBreath
           label="Noise gain"
           name="noiseGain"
         />
-        <Slider
+        <SoundSlider
           caption="How long a note takes to speak fully."
           label="Attack time"
           name="attackMs"
         />
-        <Slider caption="How long a note takes to fade." label="Release time" name="releaseMs" />
+        <SoundSlider
+          caption="How long a note takes to fade."
+          label="Release time"
+          name="releaseMs"
+        />
       </Card>
     </Section>
   );
@@ -71,13 +79,13 @@ export function VibratoSection(): ReactNode {
     <Section title="Vibrato">
       <Card>
         <SwitchRow caption="The same vibrato as on Play." label="Vibrato" {...toggle} />
-        <Slider
+        <SoundSlider
           caption="How fast breath and pitch swing."
           isBypassed={!toggle.isOn}
           label="Vibrato rate"
           name="vibratoRateHz"
         />
-        <Slider
+        <SoundSlider
           caption="How far they swing, up to ±20 cents."
           isBypassed={!toggle.isOn}
           label="Vibrato depth"
@@ -92,7 +100,7 @@ export function OutputSection(): ReactNode {
   return (
     <Section title="Output">
       <Card>
-        <Slider
+        <SoundSlider
           caption="The level of the flute and its reverb."
           label="Master gain"
           name="masterGain"
