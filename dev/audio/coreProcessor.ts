@@ -17,8 +17,12 @@ class CoreProcessor extends AudioWorkletProcessor {
   constructor({ processorOptions }: { processorOptions: { wasmBytes: ArrayBuffer } }) {
     super();
     this.core = loadCore(new WebAssembly.Module(processorOptions.wasmBytes));
-    this.port.onmessage = ({ data }: MessageEvent<CoreCall>) =>
+    this.port.onmessage = ({ data }: MessageEvent<CoreCall>) => {
       Reflect.apply(this.core[data.method], undefined, data.args);
+      if (data.method === 'render') {
+        this.postReport();
+      }
+    };
   }
 
   process(_inputs: Float32Array[][], [[leftOutput, rightOutput]]: Float32Array[][]): boolean {
@@ -26,13 +30,17 @@ class CoreProcessor extends AudioWorkletProcessor {
     leftOutput.set(left);
     rightOutput.set(right);
     if (++this.bufferCount % BUFFERS_PER_REPORT === 0) {
-      const report: CoreReport = {
-        snapshot: this.core.getSnapshot(),
-        monitorEntries: this.core.drainMonitor(),
-      };
-      this.port.postMessage(report);
+      this.postReport();
     }
     return true;
+  }
+
+  private postReport(): void {
+    const report: CoreReport = {
+      snapshot: this.core.getSnapshot(),
+      monitorEntries: this.core.drainMonitor(),
+    };
+    this.port.postMessage(report);
   }
 }
 

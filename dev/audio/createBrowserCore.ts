@@ -4,6 +4,7 @@ import { type CoreCall, type CoreReport, PROCESSOR_NAME } from './processorProto
 import { DEFAULT_SAMPLE_RATE_HZ, type HostedCore, loadCore } from '../core/loadCore';
 
 const MONITOR_CAPACITY = 1024;
+const SILENT_RENDER_INTERVAL_MS = 20;
 
 /** A browser lets audio run only after a gesture, and warns about an earlier attempt. */
 function resumeAfterFirstGesture(context: AudioContext): void {
@@ -43,6 +44,13 @@ export async function createBrowserCore(): Promise<HostedCore> {
   function forwardCall(method: CoreCall['method']): (...args: unknown[]) => void {
     return (...args) => node.port.postMessage({ method, args } satisfies CoreCall);
   }
+
+  // Until the first gesture the core runs unheard, so that a scenario reaches its state anyway.
+  setInterval(() => {
+    if (context.state === 'suspended') {
+      forwardCall('render')((SILENT_RENDER_INTERVAL_MS * DEFAULT_SAMPLE_RATE_HZ) / 1000);
+    }
+  }, SILENT_RENDER_INTERVAL_MS);
 
   let portCount = 0;
   return {
