@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import type { SnapshotProps } from '@/src/context/useEngineSnapshot';
@@ -10,30 +10,46 @@ import { formatReadout, type ReadoutTexts } from './formatReadout';
 import { AppText } from '../controls/AppText';
 import { LiveText } from '../controls/LiveText';
 
-interface CellProps {
-  label: string;
-  children: ReactNode;
+interface Field {
+  name: keyof ReadoutTexts;
+  accessibilityLabel: string;
+  characterCount: number;
 }
 
-function Cell({ label, children }: CellProps): ReactNode {
-  return (
-    <View style={styles.cell}>
-      <View style={styles.values}>{children}</View>
-      <AppText aria-hidden color={colors.textMuted} variant="label">
-        {label}
-      </AppText>
-    </View>
-  );
-}
+const CELLS: { label: string; fields: Field[] }[] = [
+  { label: 'Note', fields: [{ name: 'note', accessibilityLabel: 'Note', characterCount: 3 }] },
+  { label: 'Hz', fields: [{ name: 'frequency', accessibilityLabel: 'Hertz', characterCount: 5 }] },
+  {
+    label: 'Velocity',
+    fields: [{ name: 'velocity', accessibilityLabel: 'Velocity', characterCount: 3 }],
+  },
+  {
+    label: 'Breath',
+    fields: [
+      { name: 'breath', accessibilityLabel: 'Breath', characterCount: 4 },
+      { name: 'breathOrigin', accessibilityLabel: 'Breath from', characterCount: 4 },
+    ],
+  },
+  { label: 'Voice', fields: [{ name: 'voice', accessibilityLabel: 'Voice', characterCount: 7 }] },
+];
 
-function useField(
-  texts: DerivedValue<ReadoutTexts>,
-  name: keyof ReadoutTexts,
-): DerivedValue<string> {
-  return useDerivedValue(() => {
+function FieldText({
+  name,
+  texts,
+  ...textProps
+}: Field & { texts: DerivedValue<ReadoutTexts> }): ReactNode {
+  const text = useDerivedValue(() => {
     'worklet';
     return texts.get()[name];
   });
+  return (
+    <LiveText
+      style={[styles.field, fieldStyles[name]]}
+      testID={`readout-${name}`}
+      text={text}
+      {...textProps}
+    />
+  );
 }
 
 export function Readout({ snapshot }: SnapshotProps): ReactNode {
@@ -42,69 +58,21 @@ export function Readout({ snapshot }: SnapshotProps): ReactNode {
     'worklet';
     return formatReadout(snapshot.get(), breathController);
   });
-  const note = useField(texts, 'note');
-  const frequency = useField(texts, 'frequency');
-  const velocity = useField(texts, 'velocity');
-  const breath = useField(texts, 'breath');
-  const breathOrigin = useField(texts, 'breathOrigin');
-  const voiceState = useField(texts, 'voiceState');
 
   return (
     <View style={styles.readout}>
-      <Cell label="Note">
-        <LiveText
-          accessibilityLabel="Note"
-          characterCount={3}
-          style={[styles.centered, styles.note]}
-          testID="readout-note"
-          text={note}
-        />
-      </Cell>
-      <View style={styles.divider} />
-      <Cell label="Hz">
-        <LiveText
-          accessibilityLabel="Hertz"
-          characterCount={5}
-          style={styles.centered}
-          text={frequency}
-        />
-      </Cell>
-      <View style={styles.divider} />
-      <Cell label="Velocity">
-        <LiveText
-          accessibilityLabel="Velocity"
-          characterCount={3}
-          style={styles.centered}
-          testID="readout-velocity"
-          text={velocity}
-        />
-      </Cell>
-      <View style={styles.divider} />
-      <Cell label="Breath">
-        <LiveText
-          accessibilityLabel="Breath"
-          characterCount={4}
-          style={styles.breath}
-          testID="readout-breath"
-          text={breath}
-        />
-        <LiveText
-          accessibilityLabel="Breath from"
-          characterCount={4}
-          style={styles.breathOrigin}
-          text={breathOrigin}
-        />
-      </Cell>
-      <View style={styles.divider} />
-      <Cell label="Voice">
-        <LiveText
-          accessibilityLabel="Voice"
-          characterCount={7}
-          style={styles.centered}
-          testID="readout-voice"
-          text={voiceState}
-        />
-      </Cell>
+      {CELLS.map(({ label, fields }, index) => (
+        <View key={label} style={[styles.cell, index > 0 && styles.dividedCell]}>
+          <View style={styles.fields}>
+            {fields.map((field) => (
+              <FieldText key={field.name} texts={texts} {...field} />
+            ))}
+          </View>
+          <AppText aria-hidden color={colors.textMuted} variant="label">
+            {label}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
@@ -112,11 +80,14 @@ export function Readout({ snapshot }: SnapshotProps): ReactNode {
 const styles = StyleSheet.create({
   readout: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   cell: { flexGrow: 1, alignItems: 'center', gap: 1 },
-  values: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  divider: { width: 1, height: 30, backgroundColor: colors.border },
-  centered: { textAlign: 'center' },
+  fields: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  dividedCell: { borderLeftWidth: 1, borderColor: colors.border },
+  field: { textAlign: 'center' },
+});
+
+const fieldStyles: Partial<Record<Field['name'], TextStyle>> = StyleSheet.create({
   note: { color: colors.accent },
-  breath: { color: colors.breath },
+  breath: { textAlign: 'right', color: colors.breath },
   // Five characters of this size fit in the width of four.
   breathOrigin: { fontSize: 11, textAlign: 'left', color: colors.textMuted },
 });

@@ -5,7 +5,7 @@ const VOICE_STATE_NAMES = Object.keys(VoiceState);
 const NO_VALUE = '–';
 
 export type ReadoutTexts = Record<
-  'note' | 'frequency' | 'velocity' | 'breath' | 'breathOrigin' | 'voiceState',
+  'note' | 'frequency' | 'velocity' | 'breath' | 'breathOrigin' | 'voice',
   string
 >;
 
@@ -27,6 +27,6 @@ export function formatReadout(snapshot: EngineSnapshot, breathController: number
     velocity: hasPlayed ? `${velocity}` : NO_VALUE,
     breath: `${Math.round(100 * breath)}%`,
     breathOrigin: originNames[breathOrigin],
-    voiceState: VOICE_STATE_NAMES[voiceState],
+    voice: VOICE_STATE_NAMES[voiceState],
   };
 }

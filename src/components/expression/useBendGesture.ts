@@ -8,8 +8,7 @@ import {
 } from 'react-native-reanimated';
 
 import { useServices } from '@/src/context/ServicesContext';
-
-import { useTouchRelease } from '../keyboard/useTouchRelease';
+import { useTouchRelease } from '@/src/context/useTouchRelease';
 
 /** Critically damped, so the pitch never swings past the note. */
 const RETURN_SPRING = { duration: 100, dampingRatio: 1, overshootClamping: true };

@@ -2,10 +2,10 @@ import { Gesture, type ManualGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useServices } from '@/src/context/ServicesContext';
+import { useTouchRelease } from '@/src/context/useTouchRelease';
 
 import { type Finger, liftAllFingers, liftFinger, moveFinger, pressFinger } from './fingerTracking';
 import type { Key } from './keyGeometry';
-import { useTouchRelease } from './useTouchRelease';
 
 interface KeyGesture {
   gesture: ManualGesture;

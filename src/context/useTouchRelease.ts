@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { useIsAudioRunning } from '@/src/context/useIsAudioRunning';
-import { useSetting } from '@/src/context/useSetting';
+import { useIsAudioRunning } from './useIsAudioRunning';
+import { useSetting } from './useSetting';
 
 /**
  * Runs `releaseWorklet` whenever fingers that are still down should stop playing: on a tab change,
