@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { installFakeScanner } from '@/dev/midi/installFakeScanner';
 import { SCENARIOS } from '@/dev/scenarios/scenarios';
@@ -100,6 +101,19 @@ describe('the custom CC', () => {
 
     expect(screen.getByLabelText('CC number')).toHaveDisplayValue('7');
     expect(app.audioEngine.calls.at(-1)).toEqual(['setParam', 'breathController', 7]);
+  });
+
+  test.each([
+    ['the keyboard hides', () => act(() => DeviceEventEmitter.emit('keyboardDidHide'))],
+    ['another source is chosen', () => pressControl('CC2')],
+  ])('keeps a typed number when %s without a blur', async (_, endTyping) => {
+    const app = await launchWithDevice(record);
+    fireEvent.changeText(screen.getByLabelText('CC number'), '74');
+
+    await endTyping();
+    await app.advanceMs(600);
+
+    expect(app.readRecord().midi.customCC).toBe(74);
   });
 
   test('rejects 120 with a message and keeps the stored number', async () => {

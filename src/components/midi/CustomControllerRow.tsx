@@ -1,4 +1,4 @@
-import { type ReactNode, use, useEffect, useState } from 'react';
+import { type ReactNode, use, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -29,7 +29,7 @@ export function CustomControllerRow(): ReactNode {
   }
 
   function storeDraft(): void {
-    if (!isInvalid) {
+    if (draft !== undefined && !isInvalid) {
       storeController(draftController);
     }
   }
@@ -44,6 +44,16 @@ export function CustomControllerRow(): ReactNode {
     storeController(draftController ?? controller);
     monitorStore.setState({ learnListener: isLearning ? undefined : finishLearn });
   }
+
+  // Android's back button and the choice of another source both end typing without a blur.
+  const storeLatestDraft = useEffectEvent(storeDraft);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => storeLatestDraft());
+    return () => {
+      subscription.remove();
+      storeLatestDraft();
+    };
+  }, []);
 
   useEffect(() => () => monitorStore.setState({ learnListener: undefined }), [monitorStore]);
 
