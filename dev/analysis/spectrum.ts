@@ -37,15 +37,16 @@ export function computeSpectrum(
 ): Spectrum {
   const size = 2 ** Math.floor(Math.log2(samples.length));
   const { transform, window } = getTransform(size);
-  const bins: number[] = transform.createComplexArray();
-  transform.realTransform(
-    bins,
-    window.map((weight, index) => weight * samples[samples.length - size + index]),
-  );
-  const powers = Array.from(
-    { length: size / 2 },
-    (_, bin) => bins[2 * bin] ** 2 + bins[2 * bin + 1] ** 2,
-  );
+  const bins = new Float64Array(2 * size);
+  const windowed = samples.slice(-size);
+  for (let index = 0; index < size; index++) {
+    windowed[index] *= window[index];
+  }
+  transform.realTransform(bins, windowed);
+  const powers: number[] = [];
+  for (let index = 0; index < size; index += 2) {
+    powers.push(bins[index] * bins[index] + bins[index + 1] * bins[index + 1]);
+  }
   return { powers, binWidthHz: sampleRateHz / size };
 }
 
