@@ -39,8 +39,18 @@ export function splitIntoWindows(samples: Float32Array, frameCount: number): Flo
   );
 }
 
+/** The change of level from each window of `frameCount` frames to the next. */
+export function measureLevelSlopesDb(samples: Float32Array, frameCount: number): Float32Array {
+  const levelsDb = splitIntoWindows(samples, frameCount).map(measureRmsDb);
+  return Float32Array.from(levelsDb.slice(1), (levelDb, index) => levelDb - levelsDb[index]);
+}
+
+export function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
 export function computeMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return sumValues(values) / values.length;
 }
 
 export function joinSamples(chunks: Float32Array[]): Float32Array {

@@ -1,3 +1,4 @@
+import { listNotes } from '@/src/components/keyboard/keyRange';
 import type { Settings } from '@/src/settings/schema';
 
 import { createRunningCore } from '../core/createCore';
@@ -10,12 +11,11 @@ export interface NoteOptions {
   sampleRateHz?: number;
 }
 
-export function listNotes(firstNote: number, lastNote: number, step: number = 1): number[] {
-  const noteCount = Math.floor((lastNote - firstNote) / step) + 1;
-  return Array.from({ length: noteCount }, (_, index) => firstNote + index * step);
-}
-
 export const PLAYABLE_NOTES = listNotes(36, 108);
+
+export function samplePlayableNotes(stepSemitones: number): number[] {
+  return PLAYABLE_NOTES.filter((_, index) => index % stepSemitones === 0);
+}
 
 export function convertPitchToHz(pitch: number): number {
   return 440 * 2 ** ((pitch - 69) / 12);

@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
 
-import { convertPowerToDb } from './level';
+import { convertPowerToDb, sumValues } from './level';
 import { DEFAULT_SAMPLE_RATE_HZ } from '../core/loadCore';
 
 export interface Spectrum {
@@ -48,10 +48,6 @@ export function computeSpectrum(
     powers.push(bins[index] * bins[index] + bins[index + 1] * bins[index + 1]);
   }
   return { powers, binWidthHz: sampleRateHz / size };
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 function findMaxValue(values: number[]): number {

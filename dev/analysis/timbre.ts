@@ -1,7 +1,8 @@
+import { listNotes } from '@/src/components/keyboard/keyRange';
 import { PARAMETERS, type SliderParameterName } from '@/src/settings/parameters';
 
 import { computeMean } from './level';
-import { convertPitchToHz, listNotes, type NoteOptions, renderSustain } from './notes';
+import { convertPitchToHz, type NoteOptions, renderSustain } from './notes';
 import {
   computeSpectrum,
   measureAliasingDb,

@@ -3,7 +3,7 @@ import { REVERB_SPACES, type ReverbChoice } from '@/src/settings/reverbSpaces';
 
 import { measureSlurClicksDb } from '../analysis/clicks';
 import { measureRmsDb } from '../analysis/level';
-import { listNotes, PLAYABLE_NOTES, renderSustain } from '../analysis/notes';
+import { PLAYABLE_NOTES, renderSustain, samplePlayableNotes } from '../analysis/notes';
 import { measureHalfAmplitudeMs, measureNoteOnsetMs } from '../analysis/onset';
 import { measureDecaySec, measureRingingDb, renderTail } from '../analysis/reverb';
 import {
@@ -46,7 +46,7 @@ function printTuning(): void {
   );
   printRange(
     'Tuning error over the Jet and Bore sliders, cents',
-    listNotes(36, 108, 6).flatMap((note) =>
+    samplePlayableNotes(6).flatMap((note) =>
       listToneCombinations().map((settings) => measureTuningErrorCents(note, { settings })),
     ),
   );
