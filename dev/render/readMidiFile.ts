@@ -1,3 +1,4 @@
+import { BEND_CENTER, MidiStatus } from '@/src/midi/MidiInput';
 import { type MidiData, type MidiEvent, parseMidi } from 'midi-file';
 
 export interface TimedBytes {
@@ -12,26 +13,25 @@ export interface MidiPerformance {
 }
 
 const DEFAULT_MICROSECONDS_PER_BEAT = 500_000;
-const BEND_CENTER = 8192;
 
 /** Returns the bytes that a cable would carry, which are none for a meta event. */
 function encodeEvent(event: MidiEvent): number[] {
   switch (event.type) {
     case 'noteOff':
-      return [0x80 | event.channel, event.noteNumber, event.velocity];
+      return [MidiStatus.NoteOff | event.channel, event.noteNumber, event.velocity];
     case 'noteOn':
-      return [0x90 | event.channel, event.noteNumber, event.velocity];
+      return [MidiStatus.NoteOn | event.channel, event.noteNumber, event.velocity];
     case 'noteAftertouch':
-      return [0xa0 | event.channel, event.noteNumber, event.amount];
+      return [MidiStatus.KeyPressure | event.channel, event.noteNumber, event.amount];
     case 'controller':
-      return [0xb0 | event.channel, event.controllerType, event.value];
+      return [MidiStatus.ControlChange | event.channel, event.controllerType, event.value];
     case 'programChange':
-      return [0xc0 | event.channel, event.programNumber];
+      return [MidiStatus.ProgramChange | event.channel, event.programNumber];
     case 'channelAftertouch':
-      return [0xd0 | event.channel, event.amount];
+      return [MidiStatus.ChannelPressure | event.channel, event.amount];
     case 'pitchBend': {
       const bendValue = event.value + BEND_CENTER;
-      return [0xe0 | event.channel, bendValue & 0x7f, bendValue >> 7];
+      return [MidiStatus.PitchBend | event.channel, bendValue & 0x7f, bendValue >> 7];
     }
     case 'sysEx':
       return [0xf0, ...Array.from(event.data)];

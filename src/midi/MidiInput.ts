@@ -25,6 +25,9 @@ export const MidiStatus = {
   PitchBend: 0xe0,
 } as const;
 
+/** The 14-bit value of a pitch bend message for no bend. */
+export const BEND_CENTER = 8192;
+
 export interface MidiMessage extends MonitorEntry {
   /** When the message's batch was read from the core, in milliseconds since the epoch. */
   timestamp: number;

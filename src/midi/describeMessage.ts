@@ -1,13 +1,11 @@
 import { getNoteName } from '@/src/audio/noteNames';
 
-import { type MidiMessage, MidiStatus } from './MidiInput';
+import { BEND_CENTER, type MidiMessage, MidiStatus } from './MidiInput';
 
 export interface MessageDescription {
   type: string;
   data: string;
 }
-
-const BEND_CENTER = 8192;
 
 const SYSTEM_MESSAGE_NAMES: Record<number, string | undefined> = {
   0xf0: 'Exclusive',
