@@ -15,7 +15,7 @@ export interface SnapshotProps {
 /** Reads the engine on the UI thread at every frame, while the calling screen is in front. */
 export function useEngineSnapshot(): LiveSnapshot {
   const { getSnapshot } = useServices().audioEngine;
-  const snapshot = useSharedValue(getSnapshot());
+  const snapshot = useSharedValue(() => getSnapshot());
   const isFocused = useIsFocused();
 
   const frameCallback = useFrameCallback(() => {
