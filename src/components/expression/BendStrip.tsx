@@ -75,7 +75,7 @@ export function BendStrip(): ReactNode {
             <View style={styles.thumbMark} />
           </Animated.View>
         </View>
-        <LiveText characterCount={4} style={styles.value} testID="bend-value" text={bendText} />
+        <LiveText characterCount={4} style={styles.value} text={bendText} />
       </View>
     </GestureDetector>
   );

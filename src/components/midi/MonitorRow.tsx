@@ -17,6 +17,7 @@ interface MonitorColumnsProps {
   textColors: [type: string, channel: string, data: string];
   variant: 'label' | 'smallValue';
   accessibilityHint?: string;
+  testID?: string;
 }
 
 function MonitorColumns({
@@ -24,15 +25,11 @@ function MonitorColumns({
   textColors,
   variant,
   accessibilityHint,
+  testID,
 }: MonitorColumnsProps): ReactNode {
   const fontScale = useFontScale();
   return (
-    <View
-      accessibilityHint={accessibilityHint}
-      accessible
-      style={styles.row}
-      testID={variant === 'label' ? undefined : 'monitor-row'}
-    >
+    <View accessibilityHint={accessibilityHint} accessible style={styles.row} testID={testID}>
       {texts.map((text, index) => (
         <AppText
           key={index}
@@ -85,6 +82,7 @@ export function MonitorRow({ message, breathController }: MonitorRowProps): Reac
   return (
     <MonitorColumns
       accessibilityHint={isFiltered ? 'Ignored: not on the input channel' : undefined}
+      testID="monitor-row"
       textColors={
         isFiltered
           ? MUTED_COLORS
