@@ -8,7 +8,7 @@ import { Button } from '@/src/components/controls/Button';
 import { Icon } from '@/src/components/controls/Icon';
 import { colors, spacing } from '@/src/theme';
 
-/** Takes the place of the root layout, so it has a gesture root of its own. */
+/** Replaces the root layout, so it has a gesture root of its own. */
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <GestureHandlerRootView style={styles.screen}>

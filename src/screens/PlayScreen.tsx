@@ -13,7 +13,7 @@ import { CompactControls, LandscapeControls, PortraitControls } from './play/Pho
 import { TabletControls } from './play/TabletControls';
 import { useScreenFrame } from './useScreenFrame';
 
-/** Play never scrolls, so its text grows only a little, and only where there is room. */
+/** Play never scrolls, so its text grows only a little, and only in a wide enough window. */
 const MAX_FONT_SCALE = 1.15;
 const MIN_WIDTH_FOR_LARGER_TEXT = 375;
 

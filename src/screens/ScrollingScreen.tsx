@@ -16,7 +16,7 @@ import { colors, spacing, TOUCH_TARGET_SIZE } from '@/src/theme';
 
 import { useScreenFrame } from './useScreenFrame';
 
-/** The header does not scroll, so at full size it would leave no room for the content. */
+/** The header does not scroll, so at full size it would leave no height for the content. */
 const MAX_HEADER_FONT_SCALE = 1.3;
 /** With less height than this, the pinned view goes beside the title. */
 const MIN_HEIGHT_FOR_PINNED_ROW = 440;

@@ -9,7 +9,7 @@ const MIN_BORE_HEIGHT = 60;
 const BORE_HEIGHT_RATIO = 0.115;
 
 export interface ScreenFrame {
-  /** The room inside the safe area and above the tab bar. */
+  /** The region inside the safe area and above the tab bar. */
   width: number;
   height: number;
   /** As on the smallest phones. */

@@ -41,7 +41,7 @@ test('a changed setting sends only its own parameter', async () => {
   expect(engine.calls).toEqual([['setParam', 'breathController', 1]]);
 });
 
-test('startAudio leaves running audio alone', async () => {
+test('startAudio does not restart running audio', async () => {
   const { engine, startAudio } = await startSession();
 
   startAudio();

@@ -17,7 +17,7 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 
 /** The advance of a character of the monospaced font. */
 const CHARACTER_WIDTH = 0.6 * typography.value.fontSize;
-/** A text input keeps this much room for its caret. */
+/** A text input reserves this width for its caret. */
 const CARET_WIDTH = 2;
 
 interface LiveTextProps {

@@ -6,7 +6,7 @@ import { spacing } from '@/src/theme';
 import { AppText } from './AppText';
 import { useFontScale } from './fontScale';
 
-/** With less room than this for the label, at the default text size, the control wraps below it. */
+/** Below this label width, at the default text size, the control wraps to the next line. */
 const MIN_LABEL_WIDTH = 80;
 
 export interface RowProps {

@@ -13,7 +13,7 @@ interface ReadoutPanelProps extends SnapshotProps {
   hasHints?: boolean;
 }
 
-/** The readout, with the messages that cover it, so that the keys never move to make room. */
+/** The readout, with the messages that cover it, so that a message never moves the keys. */
 export function ReadoutPanel({ snapshot, hasHints }: ReadoutPanelProps): ReactNode {
   return (
     <View style={styles.panel}>

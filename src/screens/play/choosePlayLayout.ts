@@ -1,6 +1,6 @@
 import type { Size } from '@/src/components/controls/useLayoutSize';
 
-/** The least room that each layout needs, from the richest layout to the plainest. */
+/** The minimum size of each layout, in order of preference. */
 const LAYOUTS = [
   { name: 'tabletPortrait', minWidth: 700, minHeight: 900 },
   { name: 'tabletLandscape', minWidth: 1000, minHeight: 620 },
@@ -10,7 +10,7 @@ const LAYOUTS = [
 
 export type PlayLayout = (typeof LAYOUTS)[number]['name'] | 'compact';
 
-/** `size` is the room inside the safe area and above the tab bar. */
+/** `size` is that of the region inside the safe area and above the tab bar. */
 export function choosePlayLayout({ width, height }: Size): PlayLayout {
   return (
     LAYOUTS.find(({ minWidth, minHeight }) => width >= minWidth && height >= minHeight)?.name ??

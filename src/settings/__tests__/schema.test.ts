@@ -46,7 +46,7 @@ test('the default record has the documented groups and values', () => {
   });
 });
 
-test('a record of format version 1 opens whole', () => {
+test('a record of format version 1 loads with every field', () => {
   const rewrittenRecord = JSON.parse(serializeSettings(loadRecord(recordVersion1)));
 
   expect(rewrittenRecord).toEqual({ ...recordVersion1, updatedAt: expect.any(String) });

@@ -6,7 +6,7 @@ export interface BoreLayerProps extends SnapshotProps {
   size: Size;
 }
 
-/** The room above the tube, for the jet. */
+/** The margin above the tube, for the jet. */
 export const TUBE_TOP = 18;
 
 /** The air column spans these shares of the tube at these frequencies, and their logarithm between. */
